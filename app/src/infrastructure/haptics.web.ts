@@ -1,0 +1,2 @@
+/** Browsers get no haptics. */
+export const buzz: (strength?: 'Light' | 'Medium') => void = () => undefined;
