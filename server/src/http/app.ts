@@ -6,6 +6,7 @@ import swagger from '@fastify/swagger';
 import { LIMITS } from '@studio/core/limits';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { readFileSync } from 'node:fs';
 import { FEATURES } from '../features';
 import { WEB_APP_DIR } from '../paths';
 import type { Services } from '../services';
@@ -31,6 +32,11 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     logger: { level: 'warn' },
     // Addresses hold search terms and link tokens.
     logController: new LogController({ disableRequestLogging: true }),
+    https:
+      config.TLS_CERT && config.TLS_KEY
+        ? { cert: readFileSync(config.TLS_CERT), key: readFileSync(config.TLS_KEY) }
+        : null,
+    trustProxy: config.TRUST_PROXY === 'true' || config.TRUST_PROXY,
     bodyLimit: LIMITS.bodyBytes,
     frameworkErrors: answerError,
   });
