@@ -26,6 +26,7 @@ export interface Screens {
   OpeningHours: undefined;
   BlockForm: { blockId?: string; stationId?: string; start?: string };
   Customer: { customerId: string };
+  CustomerForm: { customerId?: string; typed?: string };
   Vehicle: { vehicleId: string };
   Duplicates: undefined;
   ImportExport: undefined;

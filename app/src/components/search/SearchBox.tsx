@@ -1,0 +1,45 @@
+import { MAX_QUERY_LENGTH } from '@studio/core/search/query';
+import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
+import { layout, size } from '../../theme/metrics';
+import { Input, type InputProps } from '../Input';
+import { Tap } from '../Tap';
+
+export function SearchBox(input: InputProps): ReactElement {
+  return (
+    <View>
+      <Input
+        placeholder={input.label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        {...input}
+        style={styles.input}
+      />
+      <View style={[layout.centre, styles.end, styles.glass]}>
+        <SearchNormal1 size={18} color={colors.secondary} />
+      </View>
+      {input.value !== '' && (
+        <Tap
+          aria-label="Clear search"
+          onPress={() => input.onChange('')}
+          style={[layout.centre, styles.end, styles.clear]}
+        >
+          <CloseCircle size={20} color={colors.secondary} />
+        </Tap>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { paddingHorizontal: size.target },
+  end: { position: 'absolute', top: 0, bottom: 0, width: size.target },
+  glass: { left: 2, pointerEvents: 'none' },
+  clear: { right: 2 },
+});
