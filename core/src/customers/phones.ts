@@ -12,7 +12,7 @@ export function readPhone(typed: string, country: string): string | null {
     .replace(/^00(?!11)/, '+');
   if (!/^\+?\d+$/.test(compact)) return null;
   const parsed = parsePhoneNumberFromString(compact, country as CountryCode);
-  const number = parsed?.isPossible() ? parsed.number : compact;
+  const number = parsed?.isValid() ? parsed.number : compact;
   return INTERNATIONAL.test(number) ? number : null;
 }
 

@@ -1,0 +1,4 @@
+declare module 'libqp' {
+  const quotedPrintable: { decode: (text: string) => Buffer };
+  export default quotedPrintable;
+}
