@@ -5,7 +5,8 @@ import { byId, id, instant, money, optionalText, whole } from '../contract/field
 import { pageOf, pageQuery } from '../contract/paging';
 import { LIMITS } from '../limits';
 import { DAY } from '../time';
-import { bookingSchema } from './model';
+import { plate } from '../vehicles/api';
+import { bookingChangeSchema, bookingSchema } from './model';
 import { bookingStatus } from './status';
 
 export const STATION_BUSY = 'Station busy at this time';
@@ -24,6 +25,9 @@ export const bookingFields = z.object({
   prices: z.record(id(), money).optional(),
   notes: optionalText().optional(),
 });
+
+/** What, where and when: everything but the car. */
+export const bookingTerms = bookingFields.omit({ customerId: true, vehicleId: true });
 
 export const createBooking = endpoint({
   method: 'POST',
@@ -72,4 +76,30 @@ export const setBookingStatus = endpoint({
   params: byId,
   body: z.object({ status: bookingStatus }),
   response: bookingSchema,
+});
+
+export const bookWalkIn = endpoint({
+  method: 'POST',
+  path: '/bookings/walk-in',
+  summary: 'Book a car by its plate alone, as confirmed; an unknown plate gets a customer named Walk-in',
+  status: 201,
+  body: bookingTerms.extend({ id: id().optional(), plate }),
+  response: bookingSchema,
+});
+
+export const freeStation = endpoint({
+  method: 'POST',
+  path: '/bookings/:id/free-station',
+  summary: 'Cut the end of a no-show or a finished job back to now, or to an earlier `at`',
+  params: byId,
+  body: z.object({ at: instant.optional() }).nullish(),
+  response: bookingSchema,
+});
+
+export const listBookingChanges = endpoint({
+  method: 'GET',
+  path: '/bookings/:id/changes',
+  summary: 'Read who changed what, newest first',
+  params: byId,
+  response: z.object({ items: z.array(bookingChangeSchema) }),
 });

@@ -33,3 +33,11 @@ export const bookingSchema = z.object({
   customerName: z.string(),
 });
 export type Booking = z.output<typeof bookingSchema>;
+
+export const bookingChangeSchema = z.object({
+  id: z.string(),
+  userId: z.string().nullable(),
+  at: z.string(),
+  changes: z.record(z.string(), z.object({ from: z.unknown(), to: z.unknown() })),
+});
+export type BookingChange = z.output<typeof bookingChangeSchema>;

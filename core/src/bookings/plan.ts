@@ -51,3 +51,12 @@ export function planBooking(
     total: sumMoney(services.map((line) => line.priceAtBooking)),
   };
 }
+
+/** The plan of an edited booking. While its timing stands it keeps its end, so that a freed station stays free. */
+export function replanBooking(booking: Plan, input: PlanInput, catalogue: readonly Service[]): Plan {
+  const plan = planBooking(input, catalogue, booking.services);
+  const sameTiming =
+    plan.start === booking.start &&
+    workMinutes(plan.services) + plan.extensionMin === workMinutes(booking.services) + booking.extensionMin;
+  return sameTiming ? { ...plan, end: booking.end } : plan;
+}

@@ -1,16 +1,31 @@
-import { createBooking, getBooking, setBookingStatus, updateBooking } from '@studio/core/bookings/api';
+import {
+  bookWalkIn,
+  createBooking,
+  freeStation,
+  getBooking,
+  listBookingChanges,
+  setBookingStatus,
+  updateBooking,
+  type bookingFields,
+} from '@studio/core/bookings/api';
+import { freedEnd, leavesStationIdle } from '@studio/core/bookings/freeing';
 import type { Booking } from '@studio/core/bookings/model';
-import { planBooking } from '@studio/core/bookings/plan';
+import { planBooking, replanBooking } from '@studio/core/bookings/plan';
 import { canMoveByHand, isOpen, STATUS_LABEL } from '@studio/core/bookings/status';
 import { refuseClashes } from '@studio/core/contract/edits';
 import { badInput, ruleRefuses } from '@studio/core/contract/problem';
 import type { Service } from '@studio/core/services/model';
+import type { z } from 'zod';
 import { findRow, requireRow } from '../database/rows';
 import type { Tx } from '../database/tables';
 import type { Api } from '../http/api';
+import type { Scope } from '../scope';
 import { addBookingListRoute } from './listRoute';
 import { requireFreeStation } from './stationTime';
 import { changeBooking, insertBooking } from './store';
+import { carWithPlate } from './walkIn';
+
+const LOG_LENGTH = 200;
 
 type Parties = Pick<Booking, 'customerId' | 'vehicleId' | 'stationId'>;
 
@@ -27,16 +42,29 @@ async function checkParties(tx: Tx, { customerId, vehicleId, stationId }: Partie
   return catalogue;
 }
 
+async function book(
+  scope: Scope,
+  wanted: z.output<typeof bookingFields> & Partial<Pick<Booking, 'id' | 'status'>>,
+): Promise<Booking> {
+  const { id, status, customerId, vehicleId, stationId, notes, extensionMin = 0 } = wanted;
+  const plan = planBooking({ ...wanted, extensionMin }, await checkParties(scope.tx, wanted));
+  await requireFreeStation(scope, { stationId, ...plan });
+  return insertBooking(scope, { id, status, customerId, vehicleId, stationId, notes, ...plan });
+}
+
 export function addBookingRoutes(api: Api): void {
   addBookingListRoute(api);
 
-  api.route(createBooking, async (scope, { body }) => {
+  api.route(
+    createBooking,
+    async (scope, { body }) => (await findRow(scope.tx, 'bookings', body.id)) ?? book(scope, body),
+  );
+
+  api.route(bookWalkIn, async (scope, { body }) => {
     const earlier = await findRow(scope.tx, 'bookings', body.id);
-    if (earlier) return earlier;
-    const { id, customerId, vehicleId, stationId, notes, extensionMin = 0 } = body;
-    const plan = planBooking({ ...body, extensionMin }, await checkParties(scope.tx, body));
-    await requireFreeStation(scope, { stationId, ...plan });
-    return insertBooking(scope, { id, customerId, vehicleId, stationId, notes, ...plan });
+    return (
+      earlier ?? book(scope, { ...body, ...(await carWithPlate(scope.tx, body.plate)), status: 'confirmed' })
+    );
   });
 
   api.route(getBooking, ({ tx }, { params }) => requireRow(tx, 'bookings', params.id));
@@ -49,7 +77,7 @@ export function addBookingRoutes(api: Api): void {
     refuseClashes(current, edit, was);
     const wanted = { ...current, ...edit };
     const { customerId, vehicleId, stationId, notes } = wanted;
-    const plan = planBooking(wanted, await checkParties(scope.tx, wanted), booking.services);
+    const plan = replanBooking(booking, wanted, await checkParties(scope.tx, wanted));
     await requireFreeStation(scope, { id: booking.id, stationId, ...plan });
     return changeBooking(scope, booking, { customerId, vehicleId, stationId, notes, ...plan });
   });
@@ -63,5 +91,22 @@ export function addBookingRoutes(api: Api): void {
       );
     }
     return changeBooking(scope, booking, { status });
+  });
+
+  api.route(freeStation, async (scope, { params, body }) => {
+    const booking = await requireRow(scope.tx, 'bookings', params.id);
+    const at = Math.min(Date.now(), body?.at ? Date.parse(body.at) : Infinity);
+    if (!leavesStationIdle(booking.status) || at <= Date.parse(booking.start))
+      throw ruleRefuses(
+        'invalid_status',
+        'Only a no-show or a finished job that has begun can free its station',
+      );
+    return changeBooking(scope, booking, { end: freedEnd(booking, at) ?? booking.end });
+  });
+
+  api.route(listBookingChanges, async ({ tx }, { params }) => {
+    await requireRow(tx, 'bookings', params.id);
+    const log = tx.selectFrom('bookingChanges').selectAll().where('bookingId', '=', params.id);
+    return { items: await log.orderBy('at', 'desc').limit(LOG_LENGTH).execute() };
   });
 }
