@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { done, endpoint } from '../contract/endpoint';
-import { email, requiredText, text } from '../contract/fields';
+import { requiredText, text } from '../contract/fields';
 import { userSchema } from '../users/model';
 
 export const NO_ACCOUNT = 'Ask your studio administrator for an account';
@@ -46,15 +46,6 @@ export const acceptInvite = endpoint({
   access: 'public',
   body: z.object({ token: text(200), password: newPassword }),
   response: signedIn,
-});
-
-export const requestPasswordReset = endpoint({
-  method: 'POST',
-  path: '/auth/forgot-password',
-  summary: 'Email a reset link, if the address has an account',
-  access: 'public',
-  body: z.object({ email }),
-  response: done,
 });
 
 export const logout = endpoint({

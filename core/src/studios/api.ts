@@ -53,3 +53,20 @@ export const updateStudio = endpoint({
   body: studioSettings.partial(),
   response: studioSchema,
 });
+
+export const uploadLogo = endpoint({
+  method: 'PUT',
+  path: '/studio/logo',
+  summary: 'Replace the studio’s logo with a JPEG, PNG or WebP picture',
+  access: 'admin',
+  multipart: true,
+  response: studioSchema,
+});
+
+export const removeLogo = endpoint({
+  method: 'DELETE',
+  path: '/studio/logo',
+  summary: 'Remove the studio’s logo',
+  access: 'admin',
+  response: studioSchema,
+});

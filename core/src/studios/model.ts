@@ -8,6 +8,7 @@ export const studioSchema = z.object({
   timezone: z.string(),
   currency: z.string(),
   country: z.string(),
+  /** A path on the server, which needs no sign-in. */
   logoUrl: z.string().nullable(),
   reminderHoursBefore: z.number(),
   qrBaseUrl: z.string().nullable(),

@@ -1,6 +1,7 @@
 import { getStudio, updateStudio } from '@studio/core/studios/api';
 import { updateRow } from '../database/rows';
 import type { Api } from '../http/api';
+import { addLogoRoutes } from './logoRoutes';
 
 export function addStudioRoutes(api: Api): void {
   api.route(getStudio, (scope) => scope.studio());
@@ -11,4 +12,6 @@ export function addStudioRoutes(api: Api): void {
       openingHours: body.openingHours && JSON.stringify(body.openingHours),
     }),
   );
+
+  addLogoRoutes(api);
 }

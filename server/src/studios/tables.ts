@@ -15,6 +15,7 @@ export type StudioTables = {
     openingHours: DefaultedJson<Studio['openingHours']>;
     templates: DefaultedJson<Studio['templates']>;
   };
+  studioLogos: { studioId: Generated<string>; token: string; png: Uint8Array };
   changeCounters: { studioId: string; version: Generated<number> };
   tombstones: { studioId: string; table: SyncedTable; id: string; version: number };
   users: Synced<User, 'authSubject' | 'active'>;

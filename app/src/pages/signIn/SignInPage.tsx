@@ -1,10 +1,10 @@
 import { login, NO_ACCOUNT } from '@studio/core/auth/api';
+import { serverAddress } from '@studio/core/auth/serverAddress';
 import ArrowRight from 'iconsax-react-nativejs/dist/esm/ArrowRight';
 import Car from 'iconsax-react-nativejs/dist/esm/Car';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { z } from 'zod';
 import { Backdrop } from '../../components/Backdrop';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -16,17 +16,31 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useForm } from '../../hooks/useForm';
 import { FIXED_SERVER } from '../../infrastructure/fixedServer';
 import { signIn } from '../../redux/session/actions';
+import { loadLastServer, saveLastServer } from '../../services/lastServer';
 import { layout, radius, size, space } from '../../theme/metrics';
 
-const schema = login.body.extend({ server: z.string() });
+const schema = login.body.extend({
+  server: serverAddress({ allowHttp: __DEV__ || FIXED_SERVER !== undefined }),
+});
 
-export function SignInPage(): ReactElement {
+export function SignInPage(): ReactElement | null {
+  const [server, setServer] = useState(FIXED_SERVER);
+  useEffect(() => {
+    if (FIXED_SERVER === undefined) void loadLastServer().then(setServer);
+  }, []);
+  return server === undefined ? null : <SignInForm knownServer={server} />;
+}
+
+function SignInForm({ knownServer }: { knownServer: string }): ReactElement {
   const dispatch = useAppDispatch();
   const notice = useAppSelector((state) => state.session.notice);
   const form = useForm({
-    initial: { server: FIXED_SERVER ?? '', email: '', password: '' },
+    initial: { server: knownServer, email: '', password: '' },
     schema,
-    onSubmit: ({ server, ...credentials }) => dispatch(signIn(server, credentials)),
+    async onSubmit({ server, ...credentials }) {
+      await dispatch(signIn(server, credentials));
+      if (FIXED_SERVER === undefined) await saveLastServer(server);
+    },
   });
   const refused = form.problem?.code === 'invalid_credentials';
   const message = refused ? 'Wrong email or password' : (form.problem?.message ?? notice);
@@ -45,6 +59,16 @@ export function SignInPage(): ReactElement {
               <Txt kind="secondary">Sign in to see today’s cars.</Txt>
             </View>
             <Card style={styles.card}>
+              {FIXED_SERVER === undefined && (
+                <Field
+                  label="Server"
+                  placeholder="studio.example.com"
+                  inputMode="url"
+                  autoCapitalize="none"
+                  autoCorrect={false}
+                  {...form.bind('server')}
+                />
+              )}
               <Field
                 label="Email"
                 inputMode="email"
