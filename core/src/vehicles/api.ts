@@ -5,6 +5,8 @@ import { byId, id, optionalText, optionalWhole, requiredText, text } from '../co
 import { vehicleSchema } from './model';
 import { normalisePlate } from './plates';
 
+export const PLATE_TAKEN = 'A vehicle with this plate exists already';
+
 export const plate = requiredText('Enter the plate', 30)
   .transform(normalisePlate)
   .refine((value) => value.length <= 15, 'Use at most 15 characters');
@@ -49,5 +51,14 @@ export const updateVehicle = endpoint({
   summary: 'Edit or archive a vehicle',
   params: byId,
   body: vehicleFields.partial().extend({ was }),
+  response: vehicleWithCard,
+});
+
+export const transferVehicle = endpoint({
+  method: 'POST',
+  path: '/vehicles/:id/transfer',
+  summary: 'Give a vehicle a new owner; 409 `open_bookings` until its bookings are settled',
+  params: byId,
+  body: z.object({ customerId: id('Choose the new owner') }),
   response: vehicleWithCard,
 });
