@@ -1,15 +1,17 @@
 import type { AnswerOf, Endpoint, InputOf } from '@studio/core/contract/endpoint';
 import { requestFor, type SendOptions } from '../api/client';
 import { newId } from '../infrastructure/ids';
-import { pullPage } from './copy/follow';
+import { pullPage, reconnect } from './copy/follow';
 import { clientOf } from './link';
-import { changeOutbox, sendEdits } from './outbox/actions';
+import { sendEdits } from './outbox/actions';
+import { nextToSend, prerequisitesOf } from './outbox/order';
+import { changeOutbox } from './outbox/persist';
 import type { Edit } from './outbox/slice';
 import type { Thunk } from './store';
 
 /**
  * A write that works offline. It resolves once it is saved on the phone, shows at once through its `effects`,
- * and is sent in order. If the server refuses it, it is listed under Needs attention.
+ * and is sent in order. If the server refuses it, it is listed under Needs attention. Throws if the disk is full.
  */
 export const queueEdit =
   <E extends Endpoint>(
@@ -17,11 +19,11 @@ export const queueEdit =
     input: InputOf<E>,
     shown: Pick<Edit, 'label' | 'effects'>,
   ): Thunk<Promise<void>> =>
-  async (dispatch) => {
-    await dispatch(
-      changeOutbox((edits) => [...edits, { key: newId(), request: requestFor(endpoint, input), ...shown }]),
-    );
-    void dispatch(sendEdits());
+  async (dispatch, getState) => {
+    const edit = { key: newId(), request: requestFor(endpoint, input), ...shown };
+    await dispatch(changeOutbox((edits) => [...edits, { ...edit, after: prerequisitesOf(edit, edits) }]));
+    // A failed send is the first sign of a lost connection: a waiting poll would take much longer to tell.
+    void dispatch(sendEdits()).then(() => nextToSend(getState().outbox) && dispatch(reconnect()));
   };
 
 /**

@@ -34,6 +34,8 @@ const syncPage = z.object({
   reset: z.boolean(),
   /** With this page, the caller has every change up to this value of the studio's change counter. */
   version: z.number(),
+  /** A full copy leaves out the blocks and finished bookings that ended before this instant. */
+  windowStart: z.string(),
   rows: syncedRows.partial(),
   removed: z.array(z.object({ table: syncedTable, id: z.string() })),
 });

@@ -25,8 +25,8 @@ function readSource(
   since: number,
   { until, source, version, id }: Round,
   limit: number,
+  windowStart: string,
 ): Promise<{ id: string; version: number }[]> {
-  const windowStart = toIso(Date.now() - LIMITS.copyWindowDays * DAY);
   const firstRound = since === 0;
   return tx
     .selectFrom(source as 'bookings')
@@ -54,6 +54,7 @@ export async function readChanges(tx: Tx, epoch: string, cursor: string | undefi
   const reset = given?.epoch !== epoch || given.since > latest;
   const { since, round: resumed } = reset ? { since: 0, round: undefined } : given;
   const until = resumed?.until ?? latest;
+  const windowStart = toIso(Date.now() - LIMITS.copyWindowDays * DAY);
 
   const found: Partial<Record<Source, unknown[]>> = {};
   let stoppedAt: Round | undefined;
@@ -64,7 +65,7 @@ export async function readChanges(tx: Tx, epoch: string, cursor: string | undefi
       : SOURCES.slice(resumed ? SOURCES.indexOf(resumed.source) : 0, since === 0 ? -1 : undefined);
   for (const source of sources) {
     const from = resumed?.source === source ? resumed : { until, source, version: since, id: LAST_ID };
-    const rows = await readSource(tx, since, from, room);
+    const rows = await readSource(tx, since, from, room, windowStart);
     const last = rows.at(-1);
     if (!last) continue;
     found[source] = rows;
@@ -82,6 +83,7 @@ export async function readChanges(tx: Tx, epoch: string, cursor: string | undefi
     more: stoppedAt !== undefined || until < latest,
     reset,
     version,
+    windowStart,
     rows: rows as SyncPage['rows'],
     removed: tombstones as SyncPage['removed'],
   };

@@ -24,9 +24,9 @@ const LATEST_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
 function tableSelector(name: SyncedTable): (state: RootState) => unknown {
   const selectEffects = createSelector(
-    [(state: RootState) => state.outbox],
-    (edits) =>
-      edits.flatMap((edit) => (edit.problem ? [] : edit.effects.filter(({ table }) => table === name))),
+    [(state: RootState) => state.outbox, (state: RootState) => state.copy.version],
+    (edits, version) =>
+      edits.flatMap((edit) => (edit.problem || (edit.appliedAt ?? Infinity) <= version ? [] : edit.effects.filter(({ table }) => table === name))),
     { ...LATEST_ONLY, memoizeOptions: { resultEqualityCheck: shallowEqual } },
   );
   return createSelector([(state: RootState) => state.copy.tables[name], selectEffects], overlay, LATEST_ONLY);

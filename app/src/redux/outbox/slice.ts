@@ -17,6 +17,8 @@ export type Edit = {
   label: string;
   request: Request;
   effects: Effect[];
+  /** The keys of earlier edits that it builds on. It is held back while one of them stands refused. */
+  after?: string[];
   /** Set once the server has it. The edit stays as an overlay until the copy reaches this version. */
   appliedAt?: number;
   /** Set if the server refused it. */

@@ -1,20 +1,35 @@
 import { ACCOUNT_DISABLED, login, logout } from '@studio/core/auth/api';
 import { createClient } from '../../api/client';
+import { storage } from '../../infrastructure/storage';
+import { openSavedCopy } from '../../services/savedCopy';
 import { loadSession, saveSession, type SavedSession } from '../../services/savedSession';
 import { followServer } from '../copy/follow';
-import { loadOutbox } from '../outbox/actions';
+import { restoreCopy } from '../copy/persist';
+import { loadOutbox, wipeOutbox } from '../outbox/persist';
+import { remote } from '../remote';
 import type { Thunk } from '../store';
 import { sessionSlice } from './slice';
 
 const NOTICES = { expired: 'Your session ended. Sign in again.', disabled: ACCOUNT_DISABLED };
 
+type Ending = { notice?: string; dropEdits?: boolean };
+
+/** The copy always goes. Unless dropped, unsent edits go out when the same user next signs in. */
 const endSession =
-  (notice: string | null): Thunk<Promise<void>> =>
-  async (dispatch, _getState, link) => {
+  ({ notice, dropEdits }: Ending): Thunk<Promise<void>> =>
+  async (dispatch, getState, link) => {
+    const { user } = getState().session;
+    const { savedCopy } = link;
     link.stop?.abort();
-    link.client = undefined;
-    dispatch(sessionSlice.actions.ended(notice));
-    await saveSession(null);
+    link.attempt?.abort();
+    link.client = link.savedCopy = link.sending = undefined;
+    dispatch(sessionSlice.actions.ended(notice ?? null));
+    dispatch(remote.util.resetApiState());
+    await Promise.allSettled([
+      saveSession(null),
+      savedCopy?.wipe(),
+      user && dropEdits ? dispatch(wipeOutbox(user.id)) : undefined,
+    ]);
   };
 
 const startSession =
@@ -24,16 +39,18 @@ const startSession =
     link.client = createClient({
       ...session,
       onRefreshed: async (tokens) => (signal.aborted ? undefined : saveSession({ ...session, tokens })),
-      onEnded: (reason) => void (signal.aborted || dispatch(endSession(NOTICES[reason]))),
+      onEnded: (reason) => void (signal.aborted || dispatch(endSession({ notice: NOTICES[reason], dropEdits: reason === 'disabled' }))),
     });
     dispatch(sessionSlice.actions.started({ user: session.user, server: session.server }));
-    await dispatch(loadOutbox());
+    link.savedCopy = openSavedCopy(storage, session.user.id);
+    link.restoring = dispatch(loadOutbox(session.user.id)).then(() => dispatch(restoreCopy()));
+    await link.restoring;
     void dispatch(followServer(signal));
   };
 
 export const restoreSession = (): Thunk<Promise<void>> => async (dispatch) => {
   const session = await loadSession();
-  await dispatch(session ? startSession(session) : endSession(null));
+  await dispatch(session ? startSession(session) : endSession({}));
 };
 
 export const signIn =
@@ -48,5 +65,5 @@ export const signOut =
   (): Thunk<Promise<void>> =>
   (dispatch, _getState, { client }) => {
     client?.call(logout, {}).catch(() => undefined);
-    return dispatch(endSession(null));
+    return dispatch(endSession({}));
   };

@@ -9,9 +9,11 @@ export type SessionState = {
   /** Why the last session ended, for the sign-in screen. */
   notice: string | null;
   online: boolean;
+  copySaveFailed: boolean;
+  outboxUnreadable: boolean;
 };
 
-const initialState: SessionState = { restored: false, user: null, server: '', notice: null, online: true };
+const initialState: SessionState = { restored: false, user: null, server: '', notice: null, online: true, copySaveFailed: false, outboxUnreadable: false };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -29,6 +31,12 @@ export const sessionSlice = createSlice({
     }),
     reached(state, { payload }: PayloadAction<boolean>) {
       state.online = payload;
+    },
+    copySaveFailed(state, { payload }: PayloadAction<boolean>) {
+      state.copySaveFailed = payload;
+    },
+    outboxUnreadable(state) {
+      state.outboxUnreadable = true;
     },
   },
 });

@@ -1,1 +1,4 @@
-export const syncScreens = <></>;
+import { NeedsAttentionPage } from '../../pages/sync/NeedsAttentionPage';
+import { Stack } from '../stack';
+
+export const syncScreens = <Stack.Screen name="NeedsAttention" component={NeedsAttentionPage} />;
