@@ -22,10 +22,12 @@ test('a full copy is followed by changes only', async () => {
 
 test('a large studio comes in pages, calendar first, and misses no change made between them', async () => {
   const { admin, id, customer } = await server.studio();
-  await server.services.db.acrossStudios((tx) =>
+  await server.services.db.write({ studioId: id, userId: admin.user.id }, ({ tx }) =>
     tx
       .insertInto('customers')
-      .values(Array.from({ length: 2100 }, (_, n) => ({ studioId: id, name: `N ${n}`, preferredChannel: 'sms' })))
+      .values(
+        Array.from({ length: 2100 }, (_, n) => ({ studioId: id, name: `N ${n}`, preferredChannel: 'sms' })),
+      )
       .execute(),
   );
   let page = await admin.get('/sync');

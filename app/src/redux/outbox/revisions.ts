@@ -1,4 +1,4 @@
-import type { Edit, Effect } from './slice';
+import type { Edit } from './slice';
 
 export type Revision = Pick<Edit, 'label' | 'request' | 'effects'>;
 export type Fields = Record<string, unknown>;
@@ -19,9 +19,7 @@ function revise(edit: Edit, body: Body, show: (set: Fields) => Fields = (set) =>
   return {
     label: edit.label,
     request: { ...edit.request, body },
-    effects: edit.effects.map((effect) =>
-      'set' in effect ? ({ ...effect, set: show(effect.set) } as Effect) : effect,
-    ),
+    effects: edit.effects.map((effect) => ('set' in effect ? { ...effect, set: show(effect.set) } : effect)),
   };
 }
 
