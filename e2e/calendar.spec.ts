@@ -136,3 +136,30 @@ test('an empty studio is led to its first station and service', async ({ page, s
   await admin.post('/stations', { name: 'Wash 1' });
   await expect(button(page, /Add your first service/)).toBeVisible();
 });
+
+test('a block opens its booking, and an empty slot books right after the job before it', async ({
+  app,
+  studio,
+}) => {
+  await studio.book(at(8.75));
+  await goTo(app, TUESDAY);
+  const block = button(app, /^08:45–10:15/);
+  await block.tap();
+  await tap(app, 'Back');
+  await expect(block).toBeInViewport();
+  await button(app, /Book Wash 1 at 10:00/).tap({ position: { x: 40, y: 36 } });
+  await expect(app.getByRole('heading', { name: 'New booking' })).toBeVisible();
+  await expect(app.locator('input[type=time]')).toHaveValue('10:15');
+});
+
+test('a drag to the edge scrolls the day', async ({ app, studio }) => {
+  const { id } = await studio.book(at(12));
+  await goTo(app, TUESDAY);
+  const block = button(app, /, KR7H219,/);
+  const finger = await hold(app, block);
+  const box = (await block.boundingBox())!;
+  await finger.move(0, 780 - box.y - box.height / 2);
+  await expect(button(app, /Book Wash 2 at 20:00/)).toBeInViewport();
+  await finger.lift();
+  await expect.poll(async () => (await studio.admin.get(`/bookings/${id}`)).start > at(16)).toBe(true);
+});

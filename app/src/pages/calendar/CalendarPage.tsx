@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { workingMinutes } from '@studio/core/calendar/layout';
 import { periodTitle, stepPeriod, type Period } from '@studio/core/calendar/periods';
 import { dayOf, timeAt, toIso, type Day } from '@studio/core/time';
@@ -38,10 +39,9 @@ const VIEWS = [
 ] as const;
 
 export function CalendarPage({
-  route: { params },
-}: {
-  route: { params?: TabParams['Calendar'] };
-}): ReactElement {
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParams, 'Calendar'>): ReactElement {
   const nav = useNav();
   const studio = useStudio();
   const now = useNow();
@@ -56,11 +56,13 @@ export function CalendarPage({
   const day = chosenDay ?? today;
   const agenda = useAgenda(period, day, preferences);
 
+  const askedDay = route.params?.day;
   useEffect(() => {
-    if (!params?.day) return;
-    setChosenDay(params.day);
+    if (!askedDay) return;
+    setChosenDay(askedDay === today ? null : askedDay);
     setPeriod('day');
-  }, [params]);
+    navigation.setParams({ day: undefined });
+  }, [askedDay, today, navigation]);
 
   const closeSheet = (): void => setSheet(null);
   const goTo = (wanted: Day): void => setChosenDay(wanted === today ? null : wanted);

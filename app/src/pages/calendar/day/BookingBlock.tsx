@@ -1,7 +1,7 @@
 import type { Booking } from '@studio/core/bookings/model';
 import { holdsStation, isOpen, STATUS_LABEL } from '@studio/core/bookings/status';
 import { formatSpan, partLabel, type Flag, type Piece } from '@studio/core/calendar/layout';
-import { spanOf } from '@studio/core/time';
+import { formatTime, spanOf } from '@studio/core/time';
 import { joinParts } from '@studio/core/wording';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -52,6 +52,7 @@ export function BookingBlock({
 }: BookingBlockProps): ReactElement {
   const nav = useNav();
   const booking = piece.row;
+  const span = spanOf(booking);
   const box = boxOf(piece, scale);
   const { height } = box;
   const { ink, wash } = tones[STATUS_TONE[booking.status]];
@@ -79,7 +80,7 @@ export function BookingBlock({
     <>
       {height >= 62 && (
         <Txt kind="caption" color={ink} {...LINE} style={styles.small}>
-          {formatSpan(spanOf(booking), zone)}
+          {piece.dayCount === 1 ? formatSpan(span, zone) : `to ${formatTime(span.end, zone, 'ddd HH:mm')}`}
         </Txt>
       )}
       <Txt kind="strong" {...LINE} style={styles.plate}>
