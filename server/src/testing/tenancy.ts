@@ -49,7 +49,10 @@ export async function busyStudio(server: TestServer, mark: string) {
     await sql`delete from blocks`.execute(tx);
     return addBlock();
   });
-  const rows = { studio, user, station, service, customer, vehicle, booking, block };
+  const upload = new FormData();
+  upload.set('file', new Blob([`Name,Phone\n${mark} Imported,+48600100200\n`]), 'customers.csv');
+  const imported = await admin.post('/customers/import', upload);
+  const rows = { import: imported, studio, user, station, service, customer, vehicle, booking, block };
   const ids = Object.fromEntries(Object.entries(rows).map(([kind, { id }]) => [kind, id as string]));
   return { ...studio, ids };
 }
