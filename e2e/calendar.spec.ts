@@ -163,3 +163,20 @@ test('a drag to the edge scrolls the day', async ({ app, studio }) => {
   await finger.lift();
   await expect.poll(async () => (await studio.admin.get(`/bookings/${id}`)).start > at(16)).toBe(true);
 });
+
+test('the header leads to a car, a free slot and blocked time', async ({ app }) => {
+  await tap(app, 'Find a car');
+  await app.getByRole('dialog').locator('input').fill('kr7h');
+  await app
+    .getByRole('dialog')
+    .getByRole('button', { name: /KR7H219/ })
+    .first()
+    .click();
+  await tap(app, 'Back');
+  for (const entry of ['Find a slot', 'Block time']) {
+    await tap(app, 'Calendar options');
+    await tap(app, entry);
+    await expect(app.getByRole('heading', { name: entry })).toBeVisible();
+    await tap(app, 'Back');
+  }
+});
