@@ -1,5 +1,7 @@
 import { notFound } from '@studio/core/contract/problem';
+import { LIMITS } from '@studio/core/limits';
 import { SYNCED_TABLES, type RowOf, type SyncedTable, type SyncPage } from '@studio/core/sync/api';
+import { DAY, toIso } from '@studio/core/time';
 
 type Stamped = { table: SyncedTable; row: { id: string }; version: number };
 
@@ -47,6 +49,7 @@ export class Records {
       more: false,
       reset,
       version: this.version,
+      windowStart: toIso(Date.now() - LIMITS.copyWindowDays * DAY),
       rows: Object.fromEntries(changed.filter(([, rows]) => rows.length > 0)),
       removed: [],
     };
