@@ -5,10 +5,10 @@ import { readDecimal } from '../money';
 /** PostgreSQL can store neither a NUL nor half of a surrogate pair. */
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
-export const id = (message = 'Not a valid id') => z.guid(message).toLowerCase();
+export const id = (message = 'Not a valid id'): z.ZodGUID => z.guid(message).toLowerCase();
 export const byId = z.object({ id: id() });
 
-export function text(max: number) {
+export function text(max: number): z.ZodString {
   return z
     .string('Enter some text')
     .trim()
@@ -16,11 +16,11 @@ export function text(max: number) {
     .refine((value) => !UNSTORABLE.test(value), 'Contains a character that cannot be stored');
 }
 
-export const requiredText = (message: string, max: number = LIMITS.name) =>
+export const requiredText = (message: string, max: number = LIMITS.name): z.ZodType<string, string> =>
   z.string(message).pipe(text(max).min(1, message));
 
 /** Text that may be left empty, which is stored as null. */
-export const optionalText = (max: number = LIMITS.note) =>
+export const optionalText = (max: number = LIMITS.note): z.ZodType<string | null, string | null> =>
   text(max)
     .nullable()
     .transform((value) => value || null);
@@ -37,7 +37,7 @@ export const optionalEmail = text(254)
   .transform((value) => value || null);
 
 /** A decimal with two places, from a number or from text with a decimal point or comma. */
-export function decimal(max: number) {
+export function decimal(max: number): z.ZodType<string, string | number> {
   return z.union([z.string().max(30), z.number()], 'Enter a number').transform((value, context) => {
     const read = readDecimal(String(value));
     if (read !== null && Number(read) <= max) return read;
@@ -51,7 +51,7 @@ export function decimal(max: number) {
 export const money = decimal(99_999_999.99);
 
 /** A whole number, also as typed into a form or a query string. */
-export function whole(min: number, max: number) {
+export function whole(min: number, max: number): z.ZodType<number, string | number> {
   const hint = `Enter a whole number from ${min} to ${max}`;
   const typed = z
     .string()
@@ -62,7 +62,7 @@ export function whole(min: number, max: number) {
 }
 
 /** A whole number that may be left empty. */
-export function optionalWhole(min: number, max: number) {
+export function optionalWhole(min: number, max: number): z.ZodType<number | null, string | number | null> {
   return z
     .union([z.number(), z.string(), z.null()], 'Enter a whole number')
     .transform((value) => (typeof value === 'string' && value.trim() === '' ? null : value))

@@ -7,6 +7,6 @@ export type PageQuery = z.output<typeof pageQuery>;
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
-export function pageOf<Item extends z.ZodType>(item: Item) {
+export function pageOf<Item extends z.ZodType>(item: Item): z.ZodType<Page<z.output<Item>>> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
