@@ -1,5 +1,6 @@
 import { blockInput, createBlock, removeBlock, updateBlock } from '@studio/core/blocks/api';
 import { STATION_BUSY } from '@studio/core/bookings/api';
+import { formatSpan } from '@studio/core/calendar/layout';
 import { changesTo } from '@studio/core/contract/edits';
 import { nextQuarterHour } from '@studio/core/planning/freeSlots';
 import { formatDuration, HOUR, MINUTE, overlaps, spanOf, toIso } from '@studio/core/time';
@@ -23,7 +24,6 @@ import { newId } from '../../infrastructure/ids';
 import { selectStations } from '../../redux/copy/selectors';
 import { submit } from '../../redux/writes';
 import { layout } from '../../theme/metrics';
-import { formatSpan } from './formatSpan';
 import { MomentField } from './MomentField';
 import { useOccupants } from './useOccupants';
 

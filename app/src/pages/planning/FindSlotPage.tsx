@@ -1,3 +1,4 @@
+import { formatSpan } from '@studio/core/calendar/layout';
 import { firstFreeSlots, nextQuarterHour, type FreeSlot } from '@studio/core/planning/freeSlots';
 import { LIMITS } from '@studio/core/limits';
 import { formatMoney, sumMoney } from '@studio/core/money';
@@ -20,7 +21,6 @@ import { useAppSelector } from '../../hooks/store';
 import { useNow } from '../../hooks/useNow';
 import { selectServices, selectStations } from '../../redux/copy/selectors';
 import { layout } from '../../theme/metrics';
-import { formatSpan } from './formatSpan';
 import { MomentField } from './MomentField';
 import { useOccupants } from './useOccupants';
 

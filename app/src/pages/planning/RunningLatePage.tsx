@@ -1,5 +1,6 @@
 import { STATION_BUSY } from '@studio/core/bookings/api';
 import type { Booking } from '@studio/core/bookings/model';
+import { formatSpan } from '@studio/core/calendar/layout';
 import { extendAndPush } from '@studio/core/planning/api';
 import { planPush, roomToExtend, type Move } from '@studio/core/planning/push';
 import { fitsOpeningHours } from '@studio/core/studios/hours';
@@ -22,7 +23,6 @@ import { useNav, type PageProps } from '../../hooks/navigation';
 import { useAppDispatch } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
 import { submit } from '../../redux/writes';
-import { formatSpan } from './formatSpan';
 import { useOccupants } from './useOccupants';
 import { WithBooking } from './WithBooking';
 

@@ -1,4 +1,5 @@
 import type { Booking } from '@studio/core/bookings/model';
+import { formatSpan } from '@studio/core/calendar/layout';
 import { cancelFollowing } from '@studio/core/planning/api';
 import { formatTime, spanOf } from '@studio/core/time';
 import { countOf, joinParts } from '@studio/core/wording';
@@ -16,7 +17,6 @@ import { useNav } from '../../hooks/navigation';
 import { useAppDispatch } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
 import { submit } from '../../redux/writes';
-import { formatSpan } from './formatSpan';
 
 export type SeriesProps = { booking: Booking; following: Booking[] };
 
