@@ -39,3 +39,28 @@ test('a new studio is asked for its first customer', async ({ page, server }) =>
   await openTab(page, 'Customers');
   await expect(text(page, 'Add your first customer')).toBeVisible();
 });
+
+test('a row opens its customer, a plate its vehicle, and no match the form', async ({ app }) => {
+  await openTab(app, 'Customers');
+  await tap(app, 'Vehicle KR7H219');
+  await expect(app.getByRole('heading', { name: 'KR7H219' })).toBeVisible();
+  await tap(app, 'Back');
+  await tap(app, 'Łukasz Wójcik');
+  await expect(app.getByRole('heading', { name: 'Łukasz Wójcik' })).toBeVisible();
+  await tap(app, 'Back');
+  await app.getByLabel('Search customers').fill('Quentin');
+  await tap(app, 'Add “Quentin” as a new customer');
+  await expect(app.getByRole('textbox', { name: 'Name', exact: true })).toHaveValue('Quentin');
+});
+
+test('the picker finds a car by a typo and by its former plate', async ({ app, studio }) => {
+  await studio.admin.patch(`/vehicles/${studio.vehicle.id}`, { plate: 'GD90417' });
+  await tap(app, 'Find a car');
+  const picker = app.getByRole('dialog', { name: 'Find a car' });
+  await expect(picker.getByLabel('Plate, name or phone')).toBeFocused();
+  await picker.getByLabel('Plate, name or phone').fill('Wojcki');
+  await expect(picker.getByRole('heading', { name: 'Similar' })).toBeVisible();
+  await picker.getByLabel('Plate, name or phone').fill('kr 7h2');
+  await picker.getByRole('button', { name: 'Formerly KR7H219' }).click();
+  await expect(app.getByRole('heading', { name: 'GD90417' })).toBeVisible();
+});

@@ -1,18 +1,27 @@
 import { MAX_QUERY_LENGTH } from '@studio/core/search/query';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { layout, size } from '../../theme/metrics';
 import { Input, type InputProps } from '../Input';
 import { Tap } from '../Tap';
 
-export function SearchBox(input: InputProps): ReactElement {
+type Focusable = { focus: (options: { preventScroll: boolean }) => void };
+
+export function SearchBox({ autoFocus, ...props }: InputProps): ReactElement {
+  const box = useRef<Focusable>(null);
+  const input = { ...props, ref: box };
+  // A browser's own autofocus scrolls to a sheet that is still sliding in, and leaves it out of place.
+  useEffect(() => {
+    if (autoFocus) box.current?.focus({ preventScroll: true });
+  }, [autoFocus]);
+
   return (
     <View>
       <Input
-        placeholder={input.label}
+        placeholder={props.label}
         autoCapitalize="none"
         autoCorrect={false}
         autoComplete="off"
@@ -24,10 +33,10 @@ export function SearchBox(input: InputProps): ReactElement {
       <View style={[layout.centre, styles.end, styles.glass]}>
         <SearchNormal1 size={18} color={colors.secondary} />
       </View>
-      {input.value !== '' && (
+      {props.value !== '' && (
         <Tap
           aria-label="Clear search"
-          onPress={() => input.onChange('')}
+          onPress={() => props.onChange('')}
           style={[layout.centre, styles.end, styles.clear]}
         >
           <CloseCircle size={20} color={colors.secondary} />
