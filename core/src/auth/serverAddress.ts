@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { requiredText } from '../contract/fields';
 
 const ADDRESS = /^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/;
@@ -10,7 +11,7 @@ function normalise(typed: string): string {
     .replace(/([^/])(\/app|\/invite\/[\w-]+)?\/*$/, '$1');
 }
 
-export const serverAddress = ({ allowHttp }: { allowHttp: boolean }) =>
+export const serverAddress = ({ allowHttp }: { allowHttp: boolean }): z.ZodType<string, string> =>
   requiredText('Enter your studio’s server address', 300)
     .transform(normalise)
     .refine((address) => ADDRESS.test(address), 'Use an address like studio.example.com')
