@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { expect, signIn, tap, test, text } from './support/test';
+import { expect, openTab, signIn, tap, test, text } from './support/test';
 
 const API = (url: URL) => !url.pathname.startsWith('/app/');
 const soon = (hours: number) =>
@@ -50,6 +50,75 @@ async function restartWith(page: Page, userId: string, edits: object[]) {
   await storedKeys(page, { [`outbox/${userId}`]: JSON.stringify({ format: 1, edits }) });
   await page.reload();
 }
+
+async function openCustomer(page: Page) {
+  await openTab(page, 'Customers');
+  await page.getByRole('button', { name: 'Łukasz Wójcik' }).click();
+}
+
+async function writeNote(page: Page, note: string) {
+  await tap(page, 'Edit customer');
+  await page.getByLabel('Pinned note').fill(note);
+  await tap(page, 'Save customer');
+  await expect(page.getByLabel('Pinned note')).toHaveCount(0);
+}
+
+async function goTo(page: Page, instant: string) {
+  await tap(page, 'Go to date');
+  await page.getByRole('dialog').getByLabel('Date', { exact: true }).fill(instant.slice(0, 10));
+  await tap(page, /^Show /);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+test('an edit shows live on a colleague’s phone', async ({ app, browser, server, studio }) => {
+  const colleague = await browser.newPage();
+  await signIn(colleague, server, await studio.addEmployee());
+  await openCustomer(colleague);
+  await openCustomer(app);
+  await writeNote(app, 'No wax');
+  await expect(text(colleague, 'No wax')).toBeVisible();
+  await colleague.close();
+});
+
+test('an offline edit survives a restart and merges with a colleague’s', async ({ app, studio }) => {
+  const path = `/customers/${studio.customer.id}`;
+  await copySaved(app);
+  await goOffline(app);
+  await openCustomer(app);
+  await writeNote(app, 'No wax');
+  await studio.admin.patch(path, { email: 'new@example.com' });
+
+  await app.reload();
+  await openCustomer(app);
+  await expect(text(app, 'No wax')).toBeVisible();
+  await expect(text(app, /1 edit waiting/)).toBeVisible();
+  await goOnline(app);
+  await expect(text(app, /^Offline/)).toBeHidden();
+  await expect.poll(() => studio.admin.get(path)).toMatchObject({ notes: 'No wax', email: 'new@example.com' });
+});
+
+test('a day before the copy is not loaded offline, and is fetched online', async ({ page, server, studio }) => {
+  const start = soon(10 - 100 * 24);
+  const { id } = await studio.book(start);
+  await studio.admin.post(`/bookings/${id}/status`, { status: 'no_show' });
+  await signIn(page, server, studio.admin);
+  await page.getByRole('tab', { name: 'Calendar' }).waitFor();
+  await goOffline(page);
+  await goTo(page, start);
+  await expect(text(page, 'This day is not loaded')).toBeVisible();
+  await goOnline(page);
+  await expect(page.getByRole('button', { name: /KR7H219/ })).toBeVisible();
+});
+
+test('a damaged copy is rebuilt without touching unsent edits', async ({ app, studio }) => {
+  const { admin, customer } = studio;
+  await copySaved(app);
+  await storedKeys(app, { [`copy/${admin.user.id}/customers/1/0`]: '[{"id' });
+  await restartWith(app, admin.user.id, [patch('customers', customer.id, { notes: 'No wax' }, {})]);
+  await openCustomer(app);
+  await expect(text(app, 'No wax')).toBeVisible();
+  await expect.poll(() => admin.get(`/customers/${customer.id}`)).toMatchObject({ notes: 'No wax' });
+});
 
 test('a first sync without a connection says so, and carries on when there is one', async ({
   page,

@@ -7,6 +7,7 @@ export function addSyncRoutes(api: Api): void {
   const { db } = api.services;
   const waiting = new Set<() => void>();
   let epoch = '';
+  let closing = false;
 
   api.fastify.addHook('onReady', async () => {
     ({ epoch } = await db.acrossStudios((tx) =>
@@ -14,6 +15,7 @@ export function addSyncRoutes(api: Api): void {
     ));
   });
   api.fastify.addHook('preClose', (closed) => {
+    closing = true;
     waiting.forEach((wake) => wake());
     closed();
   });
@@ -35,6 +37,8 @@ export function addSyncRoutes(api: Api): void {
       await woken;
       return reply.raw.destroyed ? page : await readPage();
     } finally {
+      // Kept alive, the connection would hold up the shutdown until it timed out.
+      if (closing) void reply.header('connection', 'close');
       unsubscribe();
       clearTimeout(timer);
       waiting.delete(wake);

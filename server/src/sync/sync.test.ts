@@ -22,7 +22,7 @@ test('a full copy is followed by changes only', async () => {
 
 test('a large studio comes in pages, calendar first, and misses no change made between them', async () => {
   const { admin, id, customer } = await server.studio();
-  await server.services.db.write({ studioId: id, userId: admin.user.id }, ({ tx }) =>
+  await server.services.db.write({ studioId: id }, ({ tx }) =>
     tx
       .insertInto('customers')
       .values(
