@@ -35,10 +35,16 @@ const CONFIG: ToastConfig = {
 /** Toasts sit above the tab bar and Save buttons, within thumb reach. */
 export function ToastHost(): ReactElement {
   const bottom = Math.max(useSafeAreaInsets().bottom, size.tabBarInset);
-  return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + size.tabBar + space.gap} />;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.clip]}>
+      <Toast config={CONFIG} position="bottom" bottomOffset={bottom + size.tabBar + space.gap} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  // A hidden toast waits below the screen, where it would make a web page scroll.
+  clip: { overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
     width: '90%',
     maxWidth: size.form,
