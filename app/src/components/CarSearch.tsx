@@ -7,7 +7,7 @@ import { makeAndModel, type Vehicle } from '@studio/core/vehicles/model';
 import { countOf, joinParts } from '@studio/core/wording';
 import Car from 'iconsax-react-nativejs/dist/esm/Car';
 import User from 'iconsax-react-nativejs/dist/esm/User';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCustomersLoaded } from '../hooks/copy';
 import { useDirectory, useSearch } from '../hooks/search';
@@ -16,6 +16,7 @@ import { Button } from './Button';
 import { ListRow } from './ListRow';
 import { MatchName, MatchPlate, MatchReason } from './search/MatchParts';
 import { SearchBox } from './search/SearchBox';
+import { undoFocusScroll } from './search/undoFocusScroll';
 import { Section } from './Section';
 import { Txt } from './Txt';
 
@@ -64,6 +65,7 @@ function OptionRow({
 
 /** Finds a customer or a car, for use inside a `Sheet`. */
 export function CarSearch({ onPick, onAdd }: CarSearchProps): ReactElement {
+  useEffect(() => undoFocusScroll(), []);
   const [typed, setTyped] = useState('');
   const directory = useDirectory();
   const loaded = useCustomersLoaded();

@@ -47,3 +47,10 @@ test('starting work counts as a visit of the customer and the vehicle', async ()
   expect(rows.customers).toMatchObject([{ id: customer.id, ...figures }]);
   expect(rows.vehicles).toMatchObject([{ id: vehicle.id, ...figures }]);
 });
+
+test('a booking that names a merged customer goes to the kept one', async () => {
+  const { admin, book, customer } = await server.studio();
+  const kept = await admin.post('/customers', { name: 'Kept' });
+  await admin.post(`/customers/${kept.id}/merge`, { duplicateId: customer.id });
+  expect(await book('2027-03-10T10:00:00Z')).toMatchObject({ customerId: kept.id });
+});

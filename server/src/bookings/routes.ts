@@ -16,6 +16,7 @@ import { refuseClashes } from '@studio/core/contract/edits';
 import { badInput, ruleRefuses } from '@studio/core/contract/problem';
 import type { Service } from '@studio/core/services/model';
 import type { z } from 'zod';
+import { keptCustomerId } from '../customers/merges';
 import { findRow, requireRow } from '../database/rows';
 import type { Tx } from '../database/tables';
 import type { Api } from '../http/api';
@@ -29,25 +30,29 @@ const LOG_LENGTH = 200;
 
 type Parties = Pick<Booking, 'customerId' | 'vehicleId' | 'stationId'>;
 
-/** Checks the records that a booking names, and returns the services that it may use. */
-async function checkParties(tx: Tx, { customerId, vehicleId, stationId }: Parties): Promise<Service[]> {
+/** Checks the records that a booking names. Returns its customer, following a merge, and the services that it may use. */
+async function checkParties(
+  tx: Tx,
+  { customerId, vehicleId, stationId }: Parties,
+): Promise<{ customerId: string; catalogue: Service[] }> {
   const [vehicle, station, catalogue] = await Promise.all([
     requireRow(tx, 'vehicles', vehicleId),
     requireRow(tx, 'stations', stationId),
     tx.selectFrom('services').selectAll().where('active', '=', true).execute(),
   ]);
-  if (vehicle.customerId !== customerId)
+  if (vehicle.customerId !== customerId && vehicle.customerId !== (await keptCustomerId(tx, customerId)))
     throw badInput({ vehicleId: 'This vehicle belongs to another customer' });
   if (!station.active) throw badInput({ stationId: 'This station is deactivated' });
-  return catalogue;
+  return { customerId: vehicle.customerId, catalogue };
 }
 
 async function book(
   scope: Scope,
   wanted: z.output<typeof bookingFields> & Partial<Pick<Booking, 'id' | 'status'>>,
 ): Promise<Booking> {
-  const { id, status, customerId, vehicleId, stationId, notes, extensionMin = 0 } = wanted;
-  const plan = planBooking({ ...wanted, extensionMin }, await checkParties(scope.tx, wanted));
+  const { id, status, vehicleId, stationId, notes, extensionMin = 0 } = wanted;
+  const { customerId, catalogue } = await checkParties(scope.tx, wanted);
+  const plan = planBooking({ ...wanted, extensionMin }, catalogue);
   await requireFreeStation(scope, { stationId, ...plan });
   return insertBooking(scope, { id, status, customerId, vehicleId, stationId, notes, ...plan });
 }
@@ -76,8 +81,9 @@ export function addBookingRoutes(api: Api): void {
     const current = { ...booking, serviceIds: booking.services.map((line) => line.serviceId) };
     refuseClashes(current, edit, was);
     const wanted = { ...current, ...edit };
-    const { customerId, vehicleId, stationId, notes } = wanted;
-    const plan = replanBooking(booking, wanted, await checkParties(scope.tx, wanted));
+    const { vehicleId, stationId, notes } = wanted;
+    const { customerId, catalogue } = await checkParties(scope.tx, wanted);
+    const plan = replanBooking(booking, wanted, catalogue);
     await requireFreeStation(scope, { id: booking.id, stationId, ...plan });
     return changeBooking(scope, booking, { customerId, vehicleId, stationId, notes, ...plan });
   });

@@ -12,7 +12,6 @@ import { ListRow } from '../../components/ListRow';
 import { MatchName, MatchPlate, MatchReason } from '../../components/search/MatchParts';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Tap } from '../../components/Tap';
-import { Txt } from '../../components/Txt';
 import { useStudio } from '../../hooks/copy';
 import { useNav } from '../../hooks/navigation';
 import { layout, size, space } from '../../theme/metrics';
@@ -54,7 +53,7 @@ export function CustomerRow({ match, query, presence, now }: CustomerRowProps): 
             {presence?.current && <StatusBadge status={presence.current.status} />}
           </View>
         }
-        detail={<Txt aria-hidden>{'\u00a0'}</Txt>}
+        detail={<View style={styles.plateRoom} />}
         onPress={() => nav.navigate('Customer', { customerId: customer.id })}
       />
       <View style={styles.secondLine}>
@@ -78,6 +77,8 @@ export function CustomerRow({ match, query, presence, now }: CustomerRowProps): 
 
 const styles = StyleSheet.create({
   row: { marginBottom: space.tight },
+  // Keeps the name above the plates' touch targets.
+  plateRoom: { height: size.target - space.gap - 3 },
   secondLine: {
     position: 'absolute',
     left: space.card + ICON_WELL + space.gap,

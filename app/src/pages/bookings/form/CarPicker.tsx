@@ -1,20 +1,18 @@
 import type { BookedCar } from '@studio/core/bookings/draft';
 import type { Customer } from '@studio/core/customers/model';
 import { makeAndModel, type Vehicle } from '@studio/core/vehicles/model';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { CarSearch } from '../../../components/CarSearch';
 import { Txt } from '../../../components/Txt';
 import { useTable } from '../../../hooks/copy';
 import { CarRow } from '../CarRow';
 import { NewCarForm } from './NewCarForm';
-import { undoFocusScroll } from './undoFocusScroll';
 
 type Props = { firstOwner: Customer | undefined; allowWalkIn: boolean; onPick: (car: BookedCar) => void };
 
 /** Search; then, where needed, one of the customer's cars or a new one. */
 export function CarPicker({ firstOwner, allowWalkIn, onPick }: Props): ReactElement {
-  useEffect(() => undoFocusScroll(), []);
   const vehicles = useTable('vehicles');
   const [{ owner, typed }, setStep] = useState<{ owner?: Customer; typed?: string }>({ owner: firstOwner });
   const carsOf = ({ id }: Customer): Vehicle[] =>
