@@ -1,3 +1,4 @@
+import { DAY } from '@studio/core/time';
 import { storage } from '../../infrastructure/storage';
 import { sessionSlice } from '../session/slice';
 import type { Thunk } from '../store';
@@ -7,6 +8,7 @@ import { outboxSlice, type Edit } from './slice';
 const FORMAT = 1;
 const NOT_SAVED = 'Not saved: this phone has no storage left. Free some space and try again.';
 
+const EXPIRY = '/expires';
 const keyFor = (userId: string): string => `outbox/${userId}`;
 
 function parse(text: string): Edit[] | null {
@@ -56,9 +58,16 @@ export const loadOutbox =
       .catch(() => undefined);
   };
 
-export const wipeOutbox =
-  (userId: string): Thunk<Promise<void>> =>
-  async (_dispatch, _getState, link) => {
-    await link.savingOutbox;
-    await storage.remove([keyFor(userId), `${keyFor(userId)}/unreadable`]);
-  };
+/** A deactivated user's unsent edits wait a week, in case the account is turned back on. */
+export const expireOutbox = (userId: string): Promise<void> =>
+  storage.write([[keyFor(userId) + EXPIRY, String(Date.now() + 7 * DAY)]]);
+
+/** Removes the edits whose week is over. Those of a user who signs in again in time stop expiring. */
+export async function sweepOutboxes(returningUserId?: string): Promise<void> {
+  for (const marker of (await storage.keys()).filter((key) => key.endsWith(EXPIRY))) {
+    const key = marker.slice(0, -EXPIRY.length);
+    const [expiresAt] = await storage.read([marker]);
+    if (Number(expiresAt) <= Date.now()) await storage.remove([key, `${key}/unreadable`, marker]);
+    else if (returningUserId && key === keyFor(returningUserId)) await storage.remove([marker]);
+  }
+}

@@ -5,18 +5,18 @@ import { openSavedCopy } from '../../services/savedCopy';
 import { loadSession, saveSession, type SavedSession } from '../../services/savedSession';
 import { followServer } from '../copy/follow';
 import { restoreCopy } from '../copy/persist';
-import { loadOutbox, wipeOutbox } from '../outbox/persist';
+import { expireOutbox, loadOutbox, sweepOutboxes } from '../outbox/persist';
 import { remote } from '../remote';
 import type { Thunk } from '../store';
 import { sessionSlice } from './slice';
 
 const NOTICES = { expired: 'Your session ended. Sign in again.', disabled: ACCOUNT_DISABLED };
 
-type Ending = { notice?: string; dropEdits?: boolean };
+type Ending = { notice?: string; disabled?: boolean };
 
-/** The copy always goes. Unless dropped, unsent edits go out when the same user next signs in. */
+/** The copy always goes. Unsent edits go out when the same user next signs in. */
 const endSession =
-  ({ notice, dropEdits }: Ending): Thunk<Promise<void>> =>
+  ({ notice, disabled }: Ending): Thunk<Promise<void>> =>
   async (dispatch, getState, link) => {
     const { user } = getState().session;
     const { savedCopy } = link;
@@ -28,7 +28,7 @@ const endSession =
     await Promise.allSettled([
       saveSession(null),
       savedCopy?.wipe(),
-      user && dropEdits ? dispatch(wipeOutbox(user.id)) : undefined,
+      user && disabled ? expireOutbox(user.id) : undefined,
     ]);
   };
 
@@ -39,7 +39,10 @@ const startSession =
     link.client = createClient({
       ...session,
       onRefreshed: async (tokens) => (signal.aborted ? undefined : saveSession({ ...session, tokens })),
-      onEnded: (reason) => void (signal.aborted || dispatch(endSession({ notice: NOTICES[reason], dropEdits: reason === 'disabled' }))),
+      onEnded: (reason) =>
+        void (
+          signal.aborted || dispatch(endSession({ notice: NOTICES[reason], disabled: reason === 'disabled' }))
+        ),
     });
     dispatch(sessionSlice.actions.started({ user: session.user, server: session.server }));
     link.savedCopy = openSavedCopy(storage, session.user.id);
@@ -51,12 +54,14 @@ const startSession =
 export const restoreSession = (): Thunk<Promise<void>> => async (dispatch) => {
   const session = await loadSession();
   await dispatch(session ? startSession(session) : endSession({}));
+  await sweepOutboxes().catch(() => undefined);
 };
 
 export const signIn =
   (server: string, body: { email: string; password: string }): Thunk<Promise<void>> =>
   async (dispatch) => {
     const { user, ...tokens } = await createClient({ server }).call(login, { body });
+    await sweepOutboxes(user.id);
     await saveSession({ server, user, tokens });
     await dispatch(startSession({ server, user, tokens }));
   };
