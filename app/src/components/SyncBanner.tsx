@@ -62,10 +62,16 @@ export function SyncBanner(): ReactElement {
     <>
       {!online && <OfflineStrip />}
       {refused > 0 && (
-        <Strip tone="danger" text={`${countOf(refused, 'edit needs', 'edits need')} attention`} link="Review" />
+        <Strip
+          tone="danger"
+          text={`${countOf(refused, 'edit needs', 'edits need')} attention`}
+          link="Review"
+        />
       )}
       {diskFull && <Strip tone="danger" text="Storage is full. Free some space to keep working offline." />}
-      {unreadable && <Strip tone="danger" text="Unsent edits could not be read. Check your latest changes." />}
+      {unreadable && (
+        <Strip tone="danger" text="Unsent edits could not be read. Check your latest changes." />
+      )}
     </>
   );
 }

@@ -43,7 +43,11 @@ export function useSchedule({ start, end }: Span): Schedule {
   const failed = !online || isError;
   return useMemo(
     () => ({
-      bookings: during([...bookings.values(), ...(older ?? []).filter(({ id }) => !bookings.has(id))], from, to),
+      bookings: during(
+        [...bookings.values(), ...(older ?? []).filter(({ id }) => !bookings.has(id))],
+        from,
+        to,
+      ),
       blocks: during(blocks.values(), from, to),
       state: whole ? 'ready' : failed ? 'missing' : 'loading',
     }),

@@ -33,7 +33,10 @@ async function boot(account, values: Map<string, string>, fate: () => string) {
     if (outcome === 'answer lost') throw new Error(outcome);
     return { status: answer.status, data: answer.body, headers: Object.fromEntries(answer.headers) };
   }
-  vi.doMock('../api/client', () => ({ ...rest, createClient: (given) => createClient({ ...given, adapter }) }));
+  vi.doMock('../api/client', () => ({
+    ...rest,
+    createClient: (given) => createClient({ ...given, adapter }),
+  }));
   const { store } = await import('./store');
   const { queueEdit } = await import('./writes');
   await store.dispatch((await import('./session/actions')).restoreSession());
@@ -74,7 +77,11 @@ test('three phones on a bad network, with restarts, end equal to the server and 
       added.push(notes);
     } else {
       const was = { notes: phone.state().copy.tables.customers.get(id)?.notes ?? null };
-      await phone.queue(updateCustomer, { params: { id }, body: { notes, was } }, { table: 'customers', id, set: { notes } });
+      await phone.queue(
+        updateCustomer,
+        { params: { id }, body: { notes, was } },
+        { table: 'customers', id, set: { notes } },
+      );
       noted.push(notes);
     }
     await new Promise((resolve) => setTimeout(resolve, 20));
@@ -97,7 +104,9 @@ test('three phones on a bad network, with restarts, end equal to the server and 
     tx.selectFrom('storedAnswers').select('answer').execute(),
   );
   const applied = answers.map(({ answer }) => answer).filter((answer) => answer.id === id);
-  expect([...applied.map(({ notes }) => notes), ...listed.map(({ label }) => label)].sort()).toEqual(noted.sort());
+  expect([...applied.map(({ notes }) => notes), ...listed.map(({ label }) => label)].sort()).toEqual(
+    noted.sort(),
+  );
   phones.forEach((phone) => phone.kill());
 }, 180_000);
 

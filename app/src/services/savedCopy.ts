@@ -58,7 +58,10 @@ export function openSavedCopy(storage: Storage, userId: string): SavedCopy {
     await storage.remove((await storage.keys()).filter((key) => key.startsWith(prefix)));
   }
 
-  async function readTables(names: SyncedTable[], { shards }: Manifest): Promise<Partial<Snapshot['tables']>> {
+  async function readTables(
+    names: SyncedTable[],
+    { shards }: Manifest,
+  ): Promise<Partial<Snapshot['tables']>> {
     const tables: Partial<Snapshot['tables']> = {};
     for (const name of names) {
       const rows = new Map<string, Row>();

@@ -56,8 +56,8 @@ export function whole(min: number, max: number): z.ZodType<number, string | numb
   const typed = z
     .string()
     .trim()
-    .regex(/^(\d+|\d{1,3}([\s,.]\d{3})+)$/, hint)
-    .transform((value) => Number(value.replace(/\D/g, '')));
+    .regex(/^(\d+|\d{1,3}([\s,.]\d{3})+)([.,]00?)?$/, hint)
+    .transform((value) => Number(value.replace(/[.,]00?$|\D/g, '')));
   return z.union([z.number(), typed], hint).pipe(z.number(hint).int(hint).min(min, hint).max(max, hint));
 }
 

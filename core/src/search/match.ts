@@ -1,5 +1,6 @@
 import { normalisePlate } from '../vehicles/plates';
 import type { Vehicle } from '../vehicles/model';
+import { candidatesFor } from './candidates';
 import type { Directory, Entry, FoldedVehicle } from './directory';
 import type { Query } from './query';
 
@@ -99,13 +100,9 @@ function rankPerson(entry: Entry, query: Query): number {
 /** The customers that match, best first and A–Z among equals. */
 export function findMatches(directory: Directory, query: Query): Match[] {
   if (query.text === '') return [];
-  const longestWord = query.wordCodes.reduce((a, b) => (b.length > a.length ? b : a));
   const byRank = RANKING.map((): Match[] => []);
 
-  for (const entry of directory) {
-    const possible =
-      entry.everything.includes(longestWord) || (query.digits !== '' && entry.phone.includes(query.dialled));
-    if (!possible) continue;
+  for (const entry of candidatesFor(directory, query)) {
     let best = rankPerson(entry, query);
     let vehicles: Vehicle[] | undefined;
     const personal = best;

@@ -1,42 +1,44 @@
-import { id, instant } from '@studio/core/contract/fields';
-import type { Page, PageQuery } from '@studio/core/contract/paging';
-import { customerHistory, vehicleHistory, type HistoryItem } from '@studio/core/customers/history';
-import { sql } from 'kysely';
-import { z } from 'zod';
-import { requireRow } from '../database/rows';
-import type { Tx } from '../database/tables';
+import type { PageQuery } from '@studio/core/contract/paging';
+import { notFound } from '@studio/core/contract/problem';
+import { customerHistory, vehicleHistory } from '@studio/core/customers/history';
+import type { FastifyReply } from 'fastify';
+import { bookingPosition, pageStatement, sendBookingPage, type PageRow } from '../bookings/jsonPage';
 import type { Api } from '../http/api';
-import { readCursor, toPage } from '../http/paging';
+import { callerOf } from '../http/authenticate';
+import { readCursor } from '../http/paging';
 
 const PAGE = 50;
-const position = z.tuple([instant, id()]);
+const NEWEST = ['infinity', 'ffffffff-ffff-ffff-ffff-ffffffffffff'];
+const WITH_KIND = `'{"kind":"booking",' || substr(as_json, 2)`;
 
-async function readHistory(
-  tx: Tx,
-  { customerId, vehicleId, cursor, limit = PAGE }: PageQuery & { customerId?: string; vehicleId?: string },
-): Promise<Page<HistoryItem>> {
-  const after = readCursor(cursor, position);
-  let query = tx.selectFrom('bookings').selectAll().where('deletedAt', 'is', null);
-  if (customerId) query = query.where('customerId', '=', customerId);
-  if (vehicleId) query = query.where('vehicleId', '=', vehicleId);
-  if (after) query = query.where(sql<boolean>`(start, id) < (${after[0]}, ${after[1]})`);
-  const rows = await query
-    .orderBy('start', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const items = rows.map((row) => ({ ...row, kind: 'booking' as const }));
-  return toPage(items, limit, (last) => [last.start, last.id]);
-}
+type Owner = 'customer' | 'vehicle';
+type HistoryRequest = {
+  params: { id: string };
+  query: PageQuery & { vehicleId?: string };
+  reply: FastifyReply;
+};
+
+/** Gives no row at all if the owner does not exist. */
+const statementFor = (owner: Owner): string =>
+  `${pageStatement(`${owner}_id = $4 and vehicle_id = coalesce($5, vehicle_id)`, 'desc', WITH_KIND)}
+    having exists (select from ${owner}s o where o.id = $4 and o.deleted_at is null)`;
 
 export function addHistoryRoutes(api: Api): void {
-  api.route(customerHistory, async ({ tx }, { params, query }) => {
-    await requireRow(tx, 'customers', params.id);
-    return readHistory(tx, { ...query, customerId: params.id });
-  });
+  function historyOf(owner: Owner): (request: HistoryRequest) => Promise<FastifyReply> {
+    const statement = statementFor(owner);
+    return async ({ params, query: { cursor, limit = PAGE, vehicleId }, reply }) => {
+      const values = [
+        ...(readCursor(cursor, bookingPosition) ?? NEWEST),
+        limit,
+        params.id,
+        vehicleId ?? null,
+      ];
+      const [page] = await api.services.db.readOnce<PageRow>(callerOf(reply.request), statement, values);
+      if (!page) throw notFound(owner);
+      return sendBookingPage(reply, page);
+    };
+  }
 
-  api.route(vehicleHistory, async ({ tx }, { params, query }) => {
-    await requireRow(tx, 'vehicles', params.id);
-    return readHistory(tx, { ...query, vehicleId: params.id });
-  });
+  api.exchange(customerHistory, historyOf('customer'));
+  api.exchange(vehicleHistory, historyOf('vehicle'));
 }

@@ -56,7 +56,7 @@ export function rowReader(
       );
     const fullName = valuesOf('name')[0] ?? [...valuesOf('firstName'), ...valuesOf('lastName')].join(' ');
     const name = fullName && read('name', person.name, [fullName.replace(/\s+/g, ' ')]);
-    if (!name) return void report('Not imported: it has no name');
+    if (!name || !/[\p{L}\p{N}]/u.test(name)) return void report('Not imported: it has no name');
 
     const customer = {
       name,

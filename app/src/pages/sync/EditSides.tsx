@@ -28,7 +28,11 @@ function inWords(field: string, value: unknown, tables: Tables, zone: string): s
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'number') return field === 'extensionMin' ? formatDuration(value) : String(value);
   if (typeof value === 'object' && value !== null)
-    return Object.values(value).map((part) => inWords(field, part, tables, zone)).join(', ') || 'None';
+    return (
+      Object.values(value)
+        .map((part) => inWords(field, part, tables, zone))
+        .join(', ') || 'None'
+    );
   if (typeof value !== 'string' || value === '') return 'Empty';
   if (field === 'start' || field === 'end') return formatTime(Date.parse(value), zone);
   if (field === 'status') return STATUS_LABEL[value as BookingStatus];

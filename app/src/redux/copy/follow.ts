@@ -22,7 +22,11 @@ export const pullPage =
     await link.restoring;
     const client = clientOf(link);
     const { cursor } = getState().copy;
-    const page = await client.call(sync, { query: { cursor, wait } }, { signal, timeout: (wait + 20) * 1000 });
+    const page = await client.call(
+      sync,
+      { query: { cursor, wait } },
+      { signal, timeout: (wait + 20) * 1000 },
+    );
     if (link.client !== client || getState().copy.cursor !== cursor) return;
     if (page.cursor !== cursor) {
       dispatch(pageReceived(page));

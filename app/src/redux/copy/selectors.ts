@@ -26,7 +26,11 @@ function tableSelector(name: SyncedTable): (state: RootState) => unknown {
   const selectEffects = createSelector(
     [(state: RootState) => state.outbox, (state: RootState) => state.copy.version],
     (edits, version) =>
-      edits.flatMap((edit) => (edit.problem || (edit.appliedAt ?? Infinity) <= version ? [] : edit.effects.filter(({ table }) => table === name))),
+      edits.flatMap((edit) =>
+        edit.problem || (edit.appliedAt ?? Infinity) <= version
+          ? []
+          : edit.effects.filter(({ table }) => table === name),
+      ),
     { ...LATEST_ONLY, memoizeOptions: { resultEqualityCheck: shallowEqual } },
   );
   return createSelector([(state: RootState) => state.copy.tables[name], selectEffects], overlay, LATEST_ONLY);

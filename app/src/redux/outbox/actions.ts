@@ -35,9 +35,12 @@ export const sendEdits = (): Thunk<Promise<void>> => (dispatch, getState, link) 
     );
     if (link.client !== client) return;
     await dispatch(
-      changeOutbox((edits) => edits.map((other) => (other.key === edit.key ? { ...other, ...outcome } : other)), {
-        evenUnsaved: true,
-      }),
+      changeOutbox(
+        (edits) => edits.map((other) => (other.key === edit.key ? { ...other, ...outcome } : other)),
+        {
+          evenUnsaved: true,
+        },
+      ),
     );
     await dispatch(dropSettledEdits());
     return drain();

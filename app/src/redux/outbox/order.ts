@@ -4,7 +4,9 @@ export const isWaiting = (edit: Edit): boolean => edit.appliedAt === undefined &
 
 function overwrites(later: Effect, earlier: Effect): boolean {
   if (later.id !== earlier.id) return false;
-  return !('set' in later && 'set' in earlier) || Object.keys(later.set).some((field) => field in earlier.set);
+  return (
+    !('set' in later && 'set' in earlier) || Object.keys(later.set).some((field) => field in earlier.set)
+  );
 }
 
 /** The keys of the waiting edits that a new one builds on: it names a row they create, or changes a field again. */

@@ -13,7 +13,15 @@ export type SessionState = {
   outboxUnreadable: boolean;
 };
 
-const initialState: SessionState = { restored: false, user: null, server: '', notice: null, online: true, copySaveFailed: false, outboxUnreadable: false };
+const initialState: SessionState = {
+  restored: false,
+  user: null,
+  server: '',
+  notice: null,
+  online: true,
+  copySaveFailed: false,
+  outboxUnreadable: false,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
