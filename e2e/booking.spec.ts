@@ -125,3 +125,34 @@ test('a no-show frees the station', async ({ app, studio }) => {
   await expect(text(app, '1 no-show on record')).toBeVisible();
   expect((await stored(studio.admin))[0].end < end).toBe(true);
 });
+
+/** Counts the taps from here on. */
+async function countTaps(page: Page) {
+  let taps = 0;
+  await page.exposeFunction('onTap', () => taps++);
+  await page.evaluate(() => document.addEventListener('pointerdown', () => window['onTap'](), true));
+  return () => taps;
+}
+
+test('a returning customer is booked in 5 taps', async ({ app, studio }) => {
+  const taps = await countTaps(app);
+  await startBooking(app, '10:00');
+  await tap(app, /Save booking/);
+  await expect.poll(() => stored(studio.admin)).toHaveLength(1);
+  expect(taps()).toBe(5);
+});
+
+test('a walk-in is booked and started in 6 taps, and marked ready in 2', async ({ app, studio }) => {
+  const taps = await countTaps(app);
+  await searchCar(app, 'po 55a10');
+  await tap(app, /as a new customer/);
+  await tap(app, 'Walk-in: plate only');
+  await chooseWashAt(app, '10:00');
+  await tap(app, 'Save and start');
+  await expect.poll(() => stored(studio.admin)).toMatchObject([{ status: 'in_progress' }]);
+  expect(taps()).toBe(6);
+  await block(app, 'PO55A10').click();
+  await tap(app, 'Mark ready');
+  await expect.poll(() => stored(studio.admin)).toMatchObject([{ status: 'ready' }]);
+  expect(taps()).toBe(8);
+});

@@ -13,7 +13,7 @@ export type Sheet = { headers: string[]; rows: SheetRow[] };
 
 const HEADER_WITHIN = 20;
 
-export const tooLarge = (message: string): Refusal => new Refusal(413, { code: 'too_large', message });
+const tooLarge = (message: string): Refusal => new Refusal(413, { code: 'too_large', message });
 
 function readCsv(content: string): SheetRow[] {
   const head = content.split('\n', HEADER_WITHIN).join('\n');

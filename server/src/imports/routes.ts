@@ -1,4 +1,3 @@
-import { badInput } from '@studio/core/contract/problem';
 import {
   exportCustomers,
   exportHistory,
@@ -9,10 +8,11 @@ import {
 import { recognise } from '@studio/core/imports/columns';
 import type { FastifyReply } from 'fastify';
 import type { Api } from '../http/api';
+import { readUpload } from '../http/upload';
 import { customersCsv, historyCsv } from './exports';
 import { planImport } from './planImport';
 import { rowReader } from './readRow';
-import { readSheet, tooLarge } from './readSheet';
+import { readSheet } from './readSheet';
 import { readExisting, removeUnused, storeImport } from './store';
 
 const PREVIEWED = 10;
@@ -29,14 +29,7 @@ export function addImportRoutes(api: Api): void {
       country: (await studio()).country,
       existing: await readExisting(tx),
     }));
-    const file = request.isMultipart() && (await request.file({ limits: { fileSize: IMPORT_LIMITS.bytes } }));
-    if (!file) throw badInput({ file: 'Choose a file' });
-    const bytes = await file.toBuffer().catch(() => {
-      throw file.file.truncated
-        ? tooLarge('This file is larger than 10 MB. Split it into smaller ones.')
-        : badInput({ file: 'The upload was cut off' });
-    });
-
+    const bytes = await readUpload(request, IMPORT_LIMITS.bytes);
     const { headers, rows } = await readSheet(bytes, query.encoding);
     const columns = headers.map((header, index) => ({
       header,

@@ -38,7 +38,6 @@ test.each([
   ['JSON', {}],
   ['a drawing', formWith('<svg width="8" height="8"/>')],
   ['a damaged picture', formWith(photo.subarray(0, 40))],
-  ['a file over 10 MB', formWith(Buffer.concat([photo, Buffer.alloc(10 * 1024 * 1024)]))],
 ])('%s is refused at the field', async (_name, body) => {
   const { admin } = await server.emptyStudio();
   expect(await admin.send('PUT', '/studio/logo', body)).toMatchObject({
@@ -51,4 +50,13 @@ test('an employee cannot change the logo', async () => {
   const employee = await (await server.emptyStudio()).addEmployee();
   expect((await employee.send('PUT', '/studio/logo', formWith(photo))).status).toBe(403);
   expect((await employee.send('DELETE', '/studio/logo')).status).toBe(403);
+});
+
+test('a file over 10 MB is refused as too large', async () => {
+  const { admin } = await server.emptyStudio();
+  const form = formWith(Buffer.concat([photo, Buffer.alloc(10 * 1024 * 1024)]));
+  expect(await admin.send('PUT', '/studio/logo', form)).toMatchObject({
+    status: 413,
+    body: { fields: { file: expect.any(String) } },
+  });
 });

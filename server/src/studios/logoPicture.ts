@@ -1,8 +1,9 @@
 import { badInput } from '@studio/core/contract/problem';
 import type { FastifyRequest } from 'fastify';
 import sharp from 'sharp';
+import { readUpload } from '../http/upload';
 
-const MOST_MEGABYTES = 10;
+const MOST_BYTES = 10 * 1024 * 1024;
 const MOST_PIXELS = 64_000_000;
 const LONG_EDGE = 512;
 /** JPEG, PNG and WebP, by their first bytes in hex. Nothing else reaches a decoder. */
@@ -10,12 +11,7 @@ const SIGNATURES = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
 
 /** The uploaded picture as a small upright PNG without metadata. */
 export async function readLogo(request: FastifyRequest): Promise<Buffer> {
-  const limits = { files: 1, fileSize: MOST_MEGABYTES * 1024 * 1024 };
-  const upload = await request
-    .file({ limits })
-    .then((part) => part?.toBuffer())
-    .catch(() => undefined);
-  if (!upload) throw badInput({ file: `Choose a picture of at most ${MOST_MEGABYTES} MB` });
+  const upload = await readUpload(request, MOST_BYTES);
   if (!SIGNATURES.test(upload.toString('hex', 0, 12)))
     throw badInput({ file: 'Choose a JPEG, PNG or WebP picture' });
   try {

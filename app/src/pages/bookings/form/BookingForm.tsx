@@ -4,7 +4,8 @@ import type { Booking } from '@studio/core/bookings/model';
 import { formatMoney } from '@studio/core/money';
 import { dayOf, formatDay, formatDuration, MINUTE, spanOf, spanOfDays } from '@studio/core/time';
 import { joinParts } from '@studio/core/wording';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { Button } from '../../../components/Button';
 import { Choice } from '../../../components/Choice';
 import { Field } from '../../../components/Field';
 import { FormScreen } from '../../../components/FormScreen';
@@ -15,6 +16,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { useForm } from '../../../hooks/useForm';
 import { newId } from '../../../infrastructure/ids';
 import { selectServices, selectStations } from '../../../redux/copy/selectors';
+import { queueStatus } from '../detail/statusEdits';
 import { Adjustments } from './Adjustments';
 import { CarField } from './CarField';
 import { ClashNotice } from './ClashNotice';
@@ -40,6 +42,8 @@ export function BookingForm(props: Props): ReactElement {
   const catalogue = useAppSelector(selectServices);
   const zone = studio.timezone;
 
+  const startsAtOnce = useRef(false);
+
   const form = useForm({
     initial,
     schema: bookingDraft,
@@ -47,6 +51,7 @@ export function BookingForm(props: Props): ReactElement {
       const saved = await dispatch(
         booking ? saveEditedBooking(booking, draft, studio) : saveNewBooking(id, draft),
       );
+      if (startsAtOnce.current) await dispatch(queueStatus(saved, 'in_progress'));
       nav.popTo('Tabs', { screen: 'Calendar', params: { day: dayOf(Date.parse(saved.start), zone) } });
     },
   });
@@ -62,12 +67,24 @@ export function BookingForm(props: Props): ReactElement {
   // A refused save moves the ways out next to the button that was just pressed.
   const refusedAsBusy = clash !== undefined && form.problem?.code === 'station_busy';
 
+  const save = (andStart: boolean) => (): void => {
+    startsAtOnce.current = andStart;
+    form.submit();
+  };
+  const walkIn = car !== null && 'plate' in car;
+
   return (
     <FormScreen
       title={booking ? 'Edit booking' : 'New booking'}
       subtitle={joinParts(formatDay(day), stations.find((station) => station.id === stationId)?.name)}
-      form={refusedAsBusy ? { ...form, error: undefined } : form}
-      footer={refusedAsBusy && clashNotice}
+      form={{ ...form, submit: save(false), error: refusedAsBusy ? undefined : form.error }}
+      footer={
+        refusedAsBusy
+          ? clashNotice
+          : walkIn && (
+              <Button kind="secondary" label="Save and start" disabled={form.busy} onPress={save(true)} />
+            )
+      }
       saveLabel="Save booking"
       summary={
         plan &&
