@@ -1,27 +1,36 @@
-import type { Directory } from './directory';
+import type { Directory, Entry } from './directory';
 import type { Query } from './query';
 
-const STEM = 3;
-const STEMS_KEPT = 2000;
-const byStem = new WeakMap<Directory, Map<string, Directory>>();
+/** Every entry's text in one string, which scans far faster than as many small ones. */
+type Joined = { text: string; ends: number[] };
+const joined = new WeakMap<Directory, Joined>();
 
-function containing(entries: Directory, word: string, digits: string | undefined): Directory {
-  return entries.filter(
-    (entry) => entry.everything.includes(word) || (digits !== undefined && entry.phone.includes(digits)),
-  );
+function joinedOf(directory: Directory): Joined {
+  let known = joined.get(directory);
+  if (!known) {
+    let end = 0;
+    const texts = directory.map((entry) => entry.everything);
+    known = { text: texts.join('\n'), ends: texts.map((text) => (end += text.length + 1)) };
+    joined.set(directory, known);
+  }
+  return known;
 }
 
-/** The entries that could match. Those for a query's first characters are kept, so later keystrokes skip the full scan. */
-export function candidatesFor(directory: Directory, query: Query): Directory {
-  const word = query.wordCodes.reduce((a, b) => (b.length > a.length ? b : a));
-  const digits = query.digits === '' ? undefined : query.dialled;
-  const stems = [word.slice(0, STEM), digits?.slice(0, STEM)] as const;
-  const key = JSON.stringify(stems);
+function positionsContaining({ text, ends }: Joined, part: string): number[] {
+  const positions = [];
+  for (let position = 0, from = 0; position < ends.length; position++) {
+    const at = text.indexOf(part, from);
+    if (at < 0) break;
+    while ((from = ends[position] ?? Infinity) <= at) position++;
+    positions.push(position);
+  }
+  return positions;
+}
 
-  const known = byStem.get(directory) ?? new Map<string, Directory>();
-  byStem.set(directory, known);
-  if (known.size >= STEMS_KEPT) known.clear();
-  const near = known.get(key) ?? containing(directory, ...stems);
-  known.set(key, near);
-  return containing(near, word, digits);
+/** The entries that could match, in the directory's order. */
+export function candidatesFor(directory: Directory, { wordCodes, digits, dialled }: Query): Entry[] {
+  const word = wordCodes.reduce((a, b) => (b.length > a.length ? b : a));
+  const parts = digits === '' || dialled === word ? [word] : [word, dialled];
+  const positions = new Set(parts.flatMap((part) => positionsContaining(joinedOf(directory), part)));
+  return Array.from(Uint32Array.from(positions).sort(), (position) => directory[position] as Entry);
 }

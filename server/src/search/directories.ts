@@ -58,17 +58,17 @@ async function catchUp(tx: Tx, from: Snapshot, version: number): Promise<Snapsho
  * Each read first takes in what changed since the last one, so it is never stale, whichever process made the change.
  */
 export function createDirectories(): (scope: Scope) => Promise<Directory> {
-  const snapshots = new Map<string, Snapshot>();
+  // Promises, so that requests which arrive together share one catch-up.
+  const snapshots = new Map<string, Promise<Snapshot>>();
   return async ({ tx, studioId }) => {
     const { version } = await tx.selectFrom('changeCounters').select('version').executeTakeFirstOrThrow();
-    const kept = snapshots.get(studioId) ?? NOTHING;
-    const snapshot =
-      kept.version === version ? kept : await catchUp(tx, kept.version < version ? kept : NOTHING, version);
+    const earlier = snapshots.get(studioId)?.catch(() => NOTHING) ?? Promise.resolve(NOTHING);
+    const snapshot = earlier.then((kept) => (kept.version >= version ? kept : catchUp(tx, kept, version)));
 
     snapshots.delete(studioId);
     snapshots.set(studioId, snapshot);
     const [leastRecent] = snapshots.keys();
     if (leastRecent && snapshots.size > STUDIOS_KEPT) snapshots.delete(leastRecent);
-    return snapshot.directory;
+    return (await snapshot).directory;
   };
 }
