@@ -23,6 +23,7 @@ test('a session survives a restart and ends on sign-out', async ({ app }) => {
   await openTab(app, 'Settings');
   await tap(app, 'Sign out');
   await app.getByRole('dialog').getByRole('button', { name: 'Not now' }).click();
+  await expect(app.getByRole('dialog')).toBeHidden();
   await tap(app, 'Sign out');
   await app.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(text(app, 'Sign in to see')).toBeVisible();
